@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { createThemedStyles, FONT_FAMILIES, TEXT_SCALE_LIMIT, TEXT_VARIANTS, useColors } from '@/theme';
+
+import { FieldError, FieldLabel, useFieldStyles } from './Field';
+import { Text } from './Text';
+
+/**
+ * A labelled input. `suffix` is a unit, and `leading` and `trailing` are elements inside the box. `isInvalid` marks
+ * the box when the caller shows the error elsewhere. Free text uses the system font, which has Chinese glyphs.
+ */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  suffix,
+  leading,
+  trailing,
+  errorMessage,
+  isInvalid = Boolean(errorMessage),
+  isLarge = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const isNumeric = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={fieldStyles.field}>
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      <View
+        style={[
+          fieldStyles.box,
+          isLarge && styles.largeBox,
+          isFocused && fieldStyles.focusedBox,
+          isInvalid && fieldStyles.invalidBox,
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={errorMessage}
+          autoComplete="off"
+          maxFontSizeMultiplier={TEXT_SCALE_LIMIT}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.primary}
+          style={[fieldStyles.content, styles.input, isNumeric && styles.numericInput, isLarge && styles.largeInput]}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
+        {Boolean(suffix) && (
+          <Text variant="caption" weight={500} tone="secondary" style={fieldStyles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The box's border indicates focus, so the input has no outline of its own.
+  input: {
+    alignSelf: 'stretch',
+    color: colors.text,
+    fontSize: TEXT_VARIANTS.figure.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  numericInput: { paddingRight: 2, fontFamily: FONT_FAMILIES[500], fontVariant: ['tabular-nums'] },
+  largeBox: { minHeight: 52, paddingHorizontal: 8 },
+  largeInput: {
+    paddingLeft: 2,
+    fontFamily: FONT_FAMILIES[600],
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    textAlign: 'center',
+  },
+}));
