@@ -3,7 +3,8 @@
 
 import { sumBy } from '@/lib/collections';
 
-import { hasSameGrid, reassignLevels } from './grid';
+import { buildGridLevels, getLevel, hasSameGrid, reassignLevels } from './grid';
+import { findHoldingError } from './holding';
 import { LedgerError } from './LedgerError';
 import { MAX_SECURITY_COUNT, MAX_TRADE_COUNT } from './limits';
 import { sortTradesByTime } from './trades';
@@ -61,6 +62,12 @@ export function getTrade(position, tradeId) {
   const trade = findTrade(position, tradeId);
   if (!trade) throw new LedgerError('recordNotFound', { tradeId });
   return trade;
+}
+
+/** Returns whether every trade is on a level of the grid, and the holding is never negative. */
+export function isPositionConsistent({ security, trades }) {
+  const gridLevels = buildGridLevels(security);
+  return trades.every((trade) => getLevel(gridLevels, trade.levelIndex)) && findHoldingError(trades) === null;
 }
 
 export function countRecords(positions) {

@@ -2,8 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createRepository } from '@/data/repository';
 import { DEFAULT_SETTINGS } from '@/data/storageFormat';
-import { findHoldingError } from '@/domain/holding';
-import { createPosition, findCapacityError, findPosition } from '@/domain/position';
+import { createPosition, findCapacityError, findPosition, isPositionConsistent } from '@/domain/position';
 
 import { createSecurityActions } from './securityActions';
 import { createTradeActions } from './tradeActions';
@@ -46,8 +45,8 @@ export function createLedgerStore(storage) {
       try {
         const { errorCode, settings, entries, orphanTrades } = await repository.load();
         const positions = entries.map(({ security, chunks }) => createPosition(security, [].concat(...chunks)));
-        const hasNegativeHolding = positions.some((position) => findHoldingError(position.trades));
-        const loadErrorCode = errorCode ?? (hasNegativeHolding ? 'unreadableData' : null);
+
+        const loadErrorCode = errorCode ?? (positions.every(isPositionConsistent) ? null : 'unreadableData');
         set({ status: loadErrorCode ? 'failed' : 'ready', loadErrorCode, settings, positions, orphanTrades });
       } catch {
         set({ status: 'failed', loadErrorCode: 'unreadableData' });

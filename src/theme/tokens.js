@@ -85,11 +85,11 @@ export const TEXT_VARIANTS = {
   headline: { fontSize: 26, lineHeight: 32, weight: 600, letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, weight: 600, letterSpacing: -0.4 },
   heading: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.2 },
-  subheading: { fontSize: 15, lineHeight: 20, weight: 600, letterSpacing: -0.1 },
-  figure: { fontSize: 15, lineHeight: 20, weight: 500, letterSpacing: -0.1 },
-  body: { fontSize: 14, lineHeight: 20, weight: 400, letterSpacing: 0 },
-  label: { fontSize: 12, lineHeight: 16, weight: 600, letterSpacing: 0 },
-  caption: { fontSize: 12, lineHeight: 16, weight: 400, letterSpacing: 0 },
+  subheading: { fontSize: 15, lineHeight: 20, weight: 600, letterSpacing: 0 },
+  figure: { fontSize: 15, lineHeight: 20, weight: 500, letterSpacing: 0 },
+  body: { fontSize: 14, lineHeight: 20, weight: 400, letterSpacing: 0.1 },
+  label: { fontSize: 12, lineHeight: 16, weight: 600, letterSpacing: 0.1 },
+  caption: { fontSize: 12, lineHeight: 16, weight: 400, letterSpacing: 0.1 },
 };
 
 export const TEXT_SCALE_LIMIT = 1.3;

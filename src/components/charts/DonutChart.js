@@ -3,7 +3,7 @@ import { PieChart } from 'react-native-gifted-charts';
 
 import { useColors } from '@/theme';
 
-const RADIUS = 68;
+const RADIUS = 70;
 const INNER_RADIUS = 48;
 
 /** `slices` are `{ value, color }` with positive values. `children` are centred in the hole. */

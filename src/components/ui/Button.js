@@ -43,7 +43,7 @@ export function Button({
 const useStyles = createThemedStyles((colors) => ({
   button: {
     minHeight: SIZES.button,
-    paddingHorizontal: 16,
+    paddingHorizontal: 24,
     borderRadius: RADII.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
   },
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  stretched: { flex: 1 },
+  stretched: { flex: 1, paddingHorizontal: 10 },
 }));

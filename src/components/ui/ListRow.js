@@ -22,8 +22,7 @@ export function Chevron() {
 export function ListRow({
   leading,
   title,
-  titleTone,
-  titleLineCount,
+
   subtitle,
   trailing,
   hasChevron = false,
@@ -34,9 +33,7 @@ export function ListRow({
     <RowFrame {...frameProps}>
       {leading}
       <View style={styles.titles}>
-        <Text variant="figure" tone={titleTone} numberOfLines={titleLineCount}>
-          {title}
-        </Text>
+        <Text weight={leading ? 600 : 500}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" tone="secondary">
             {subtitle}

@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.mutedSurface,
   },
-  smallTrack: { minWidth: 178, padding: 2 },
+  smallTrack: { minWidth: 166, padding: 2 },
   segments: { flexDirection: 'row' },
   segment: { flex: 1, paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
   indicator: {

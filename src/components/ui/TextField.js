@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 /**
  * A labelled input. `suffix` is a unit, and `leading` and `trailing` are elements inside the box. `isInvalid` marks
- * the box when the caller shows the error elsewhere. Free text uses the system font, which has Chinese glyphs.
+ * the box when the caller shows the error elsewhere. `isFreeText` selects the system font, which has Chinese glyphs.
  */
 export function TextField({
   label,
@@ -19,6 +19,7 @@ export function TextField({
   errorMessage,
   isInvalid = Boolean(errorMessage),
   isLarge = false,
+  isFreeText = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -27,7 +28,6 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const isNumeric = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
 
   function handleFocus() {
     setIsFocused(true);
@@ -58,7 +58,7 @@ export function TextField({
           maxFontSizeMultiplier={TEXT_SCALE_LIMIT}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
-          style={[fieldStyles.content, styles.input, isNumeric && styles.numericInput, isLarge && styles.largeInput]}
+          style={[fieldStyles.content, styles.input, !isFreeText && styles.figureInput, isLarge && styles.largeInput]}
           onFocus={handleFocus}
           onBlur={handleBlur}
           {...inputProps}
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  numericInput: { paddingRight: 2, fontFamily: FONT_FAMILIES[500], fontVariant: ['tabular-nums'] },
+  figureInput: { paddingRight: 2, fontFamily: FONT_FAMILIES[500], fontVariant: ['tabular-nums'] },
   largeBox: { minHeight: 52, paddingHorizontal: 8 },
   largeInput: {
     paddingLeft: 2,

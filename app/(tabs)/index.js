@@ -1,0 +1,1 @@
+export { SecuritiesScreen as default } from '@/features/securities/list/SecuritiesScreen';

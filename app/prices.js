@@ -1,0 +1,1 @@
+export { PriceUpdateScreen as default } from '@/features/funds/prices/PriceUpdateScreen';

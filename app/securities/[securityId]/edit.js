@@ -1,0 +1,1 @@
+export { EditSecurityScreen as default } from '@/features/securities/form/SecurityFormScreens';

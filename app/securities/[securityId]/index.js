@@ -1,0 +1,1 @@
+export { SecurityDetailScreen as default } from '@/features/securities/detail/SecurityDetailScreen';

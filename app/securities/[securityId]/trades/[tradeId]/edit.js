@@ -1,0 +1,1 @@
+export { EditTradeScreen as default } from '@/features/trades/entry/TradeEntryScreens';

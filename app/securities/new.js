@@ -1,0 +1,1 @@
+export { NewSecurityScreen as default } from '@/features/securities/form/SecurityFormScreens';

@@ -1,0 +1,3 @@
+export function formatSecurityIdentity({ name, code }) {
+  return name === '' ? code : `${name} · ${code}`;
+}
