@@ -1,0 +1,13 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/splash-light.png' },
+  plugins: [['expo-router', { sitemap: false }]],
+};
