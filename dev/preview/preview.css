@@ -6,6 +6,17 @@ html {
   scrollbar-width: none;
 }
 
+/* On a phone, a screen below the top of the stack keeps its layout and its lists keep their measurements. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 [data-fitted] {
   font-size: var(--fitted-font-size) !important;
 }

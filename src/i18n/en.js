@@ -173,6 +173,7 @@ export const en = {
     opensFunds: 'Opens Funds',
     archivedToast: '{{name}} archived',
     restoredToast: '{{name}} restored',
+    deleteTitle_zero: 'Delete {{name}}? It has no trades.',
     deleteTitle_one: 'Delete {{name}} and its {{count, grouped}} trade?',
     deleteTitle_other: 'Delete {{name}} and its {{count, grouped}} trades?',
   },

@@ -168,6 +168,7 @@ export const zh = {
     opensFunds: '打开资金页',
     archivedToast: '已归档 {{name}}',
     restoredToast: '已取消归档 {{name}}',
+    deleteTitle_zero: '删除 {{name}}？它还没有成交。',
     deleteTitle_other: '删除 {{name}} 及其 {{count, grouped}} 笔成交？',
   },
   securityForm: {
@@ -282,9 +283,9 @@ export const zh = {
   },
   chart: {
     ranges: {
-      oneMonth: '1月',
-      threeMonths: '3月',
-      oneYear: '1年',
+      oneMonth: '近1月',
+      threeMonths: '近3月',
+      oneYear: '近1年',
       all: '全部',
     },
     summary: '{{firstDate}}至{{lastDate}}的盈亏曲线：区间变动 {{change}}，期末 {{profit}}',
@@ -357,7 +358,7 @@ export const zh = {
   },
   prices: {
     title: '更新价格',
-    subtitle: '各标的的最新价与投入本金',
+    subtitle: '一次修改所有最新价和本金',
     change: '盈亏变动',
   },
   settings: {

@@ -29,7 +29,7 @@ export function DonutChart({ slices, summary, onPressSlice, children }) {
 const styles = StyleSheet.create({
   center: {
     position: 'absolute',
-    inset: RADIUS - INNER_RADIUS + 6,
+    inset: RADIUS - INNER_RADIUS + 10,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

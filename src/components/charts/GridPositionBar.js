@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, useIsCompact } from '@/theme';
 
 const MAX_SPACED_LEVEL_COUNT = 31;
 
 /** One segment per level, lowest price first, with the level at `markedLevelIndex` raised. It is decorative. */
 export function GridPositionBar({ gridLevels, markedLevelIndex, isOnTint = false }) {
   const styles = useStyles();
+  const isDense = useIsCompact() || gridLevels.length > MAX_SPACED_LEVEL_COUNT;
   return (
-    <View aria-hidden style={[styles.bar, gridLevels.length > MAX_SPACED_LEVEL_COUNT && styles.denseBar]}>
+    <View aria-hidden style={[styles.bar, isDense && styles.denseBar]}>
       {gridLevels.map(({ levelIndex }) => (
         <View
           key={levelIndex}

@@ -5,7 +5,7 @@ export { Card, CardTitle, GroupTitle, RowGroup, RowGroupItem } from './Card';
 export { Chip, ChipScroller } from './Chip';
 export { DateTimeInput } from './DateTimeInput';
 export { FieldError } from './Field';
-export { FigureCells } from './FigureCells';
+export { FigureCells, useHasLongFigure } from './FigureCells';
 export { HeaderGradient } from './HeaderGradient';
 export { Icon, IconTile, TintedTile } from './Icon';
 export { IconButton } from './IconButton';

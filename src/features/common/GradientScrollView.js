@@ -15,10 +15,10 @@ export function GradientScrollView({ header, headerStyle, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [headerHeight, setHeaderHeight] = useState(Infinity);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isPastHeader, setIsPastHeader] = useState(false);
-  const backdropStyle = { height: insets.top, backgroundColor: isPastHeader ? colors.background : colors.headerStart };
+  
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     setIsScrolled(contentOffset.y > 0);
@@ -39,12 +39,12 @@ export function GradientScrollView({ header, headerStyle, children }) {
         </View>
         {children}
       </ScrollView>
-      {isScrolled && <View style={[styles.backdrop, backdropStyle]} />}
+      {isScrolled && <View style={[styles.backdrop, { height: insets.top, backgroundColor: colors.background }]}>{!isPastHeader && <HeaderGradient style={{ height: headerHeight }} />}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
 });

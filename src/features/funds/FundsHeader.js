@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FittedText, getVerticalHitSlop, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { FittedText, getVerticalHitSlop, Icon, IconButton, Row, Text, Touchable, useHasLongFigure } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLedgerActions, usePreference } from '@/store/hooks';
 import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
@@ -13,6 +13,7 @@ import { buildFundsFormulas } from './buildFundsFormulas';
 import { FundsFormulaSheet } from './FundsFormulaSheet';
 
 const PILL_HEIGHT = 28;
+const TILE_FIGURE_NAMES = ['totalInvested', 'cash', 'holdingValue'];
 
 function HeaderButtons({ hasSecurities }) {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ export function FundsHeader({ funds: { totals, summaries } }) {
   const formatters = useFormatters();
   const styles = useStyles();
   const formulas = buildFundsFormulas(totals, t, formatters);
+  const areTilesStacked = useHasLongFigure(TILE_FIGURE_NAMES.map((name) => formulas[name].result));
   const [openFigureName, setOpenFigureName] = useState(null);
 
   function getFigureProps(name) {
@@ -117,9 +119,9 @@ export function FundsHeader({ funds: { totals, summaries } }) {
           ))}
         </Row>
       </View>
-      <View style={styles.tiles}>
-        {['totalInvested', 'cash', 'holdingValue'].map((name) => (
-          <Touchable key={name} style={[styles.translucent, styles.tile]} {...getFigureProps(name)}>
+      <View style={[styles.tiles, !areTilesStacked && styles.tileColumns]}>
+        {TILE_FIGURE_NAMES.map((name) => (
+          <Touchable key={name} style={[styles.translucent, styles.tile, areTilesStacked ? styles.stackedTile : styles.stretched]} {...getFigureProps(name)}>
             <FittedText variant="caption" tone="onHeader">
               {formulas[name].title}
             </FittedText>
@@ -163,8 +165,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   pillFigure: { minHeight: PILL_HEIGHT, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  tiles: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, padding: 10, gap: 2, borderRadius: RADII.card },
+  tiles: { gap: 8 },
+ tileColumns: { flexDirection: 'row' },
+  tile: { padding: 10, gap: 2, borderRadius: RADII.card, justifyContent: 'space-between' },
+ stackedTile: { minHeight: SIZES.touchTarget, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center' },
   warning: {
     minHeight: SIZES.iconButton,
     marginTop: -4,

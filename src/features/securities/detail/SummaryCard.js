@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureCells, getVerticalHitSlop, Notice, RowGroup, Text, Touchable } from '@/components/ui';
+import { FigureCells, getVerticalHitSlop, Notice, RowGroup, Text, Touchable, useHasLongFigure } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import { SPACING } from '@/theme';
 
@@ -21,6 +21,7 @@ const RETURN_HIT_SLOP = getVerticalHitSlop(24);
 export function SummaryCard({ summary, onLayout }) {
   const { t } = useTranslation();
   const formulas = buildSecurityFormulas(summary, t, useFormatters());
+  const isStacked = useHasLongFigure([formulas.profit.result]);
   const [openFigureName, setOpenFigureName] = useState(null);
 
   function buildCell(name) {
@@ -36,8 +37,8 @@ export function SummaryCard({ summary, onLayout }) {
     <View style={styles.container} onLayout={onLayout}>
       {summary.security.archived && <Notice tone="warning">{t('detail.archivedNotice')}</Notice>}
       <RowGroup>
-        <View style={styles.headline}>
-          <View style={styles.profit}>
+        <View style={[styles.headline, !isStacked && styles.headlineColumns]}>
+          <View style={!isStacked && styles.profitColumn}>
             <Touchable style={styles.profitFigure} {...getFigureProps('profit')}>
               <Text variant="caption" tone="secondary">
                 {formulas.profit.title}
@@ -51,7 +52,7 @@ export function SummaryCard({ summary, onLayout }) {
               <ReturnBadge basisPoints={summary.returnBasisPoints} />
             </Touchable>
           </View>
-          <View style={styles.lastPrice}>
+          <View style={!isStacked && styles.lastPriceColumn}>
             <LastPriceField key={summary.security.id} summary={summary} />
           </View>
         </View>
@@ -66,9 +67,10 @@ export function SummaryCard({ summary, onLayout }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.cardGap },
-  headline: { padding: SPACING.cardPadding, flexDirection: 'row', gap: SPACING.cardGap },
-  profit: { flex: 1, gap: 4 },
-  profitFigure: { gap: 4 },
+  headline: { padding: SPACING.cardPadding, gap: SPACING.cardGap },
+ headlineColumns: { flexDirection: 'row' },
+  profitColumn: { flex: 1 },
+  profitFigure: { gap: 4, paddingBottom: 4 },
   returnFigure: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  lastPrice: { width: 128 },
+  lastPriceColumn: { width: 128 },
 });

@@ -21,9 +21,7 @@ export function buildGridItems(position, onPressLevel) {
       onPress: onPressLevel,
     },
   }));
-  return [
-    { type: 'nextLevels', Component: NextLevelCards, props: { summary }, gap: SPACING.cardGap },
-    { type: 'levelHeader', Component: LevelTableHeader },
-    ...levelItems,
-  ];
+  const tableItems = [{ type: 'levelHeader', Component: LevelTableHeader }, ...levelItems];
+  if (position.security.archived) return tableItems;
+  return [{ type: 'nextLevels', Component: NextLevelCards, props: { summary }, gap: SPACING.cardGap }, ...tableItems];
 }
