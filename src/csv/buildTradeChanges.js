@@ -41,7 +41,7 @@ export function buildTradeChanges({ tradeRows, positions, resolveSecurity, impor
   for (const row of tradeRows) {
     const { securityId, error } = resolveSecurity(row);
     if (error || usedIds.has(row.tradeId)) {
-      const rowError = error ?? createCellError({ code: 'repeatedId' }, 'tradeId', row.tradeId);
+      const rowError = error ?? createCellError('repeatedId', 'tradeId', row.tradeId);
       skippedRows.push({ rowNumber: row.rowNumber, error: rowError });
       continue;
     }

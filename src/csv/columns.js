@@ -1,3 +1,5 @@
+import { createFieldError } from '@/domain/input/fieldParsers';
+
 /** The CSV column of each record field, in file order. */
 export const COLUMN_NAMES = {
   recordType: 'record_type',
@@ -21,6 +23,7 @@ export const COLUMN_NAMES = {
 };
 
 /** Returns the `{ code, values }` error for `cellText` in the column of `fieldName`. */
-export function createCellError({ code, values }, fieldName, cellText) {
+export function createCellError(code, fieldName, cellText) {
+  const { values } = createFieldError(fieldName, code);
   return { code, values: { ...values, field: COLUMN_NAMES[fieldName], cellText } };
 }

@@ -1,3 +1,4 @@
+import { toHalfWidth } from '@/domain/input/toHalfWidth';
 import { LedgerError } from '@/domain/LedgerError';
 
 import { COLUMN_NAMES } from './columns';
@@ -7,12 +8,13 @@ const HEADER_SEARCH_LENGTH = 65_536;
 const MIN_KNOWN_COLUMN_COUNT = 2;
 const REQUIRED_COLUMNS = Object.values(COLUMN_NAMES);
 
-function normalizeColumnName(cell) {
-  return cell.replace(/"/g, '').trim().toLowerCase().replace(/\s+/g, '_');
+/** Returns a column name or record type in lower case, with underscores for spaces. */
+export function normalizeName(cell) {
+  return toHalfWidth(cell).replace(/"/g, '').trim().toLowerCase().replace(/\s+/g, '_');
 }
 
 function countKnownColumns(cells) {
-  const columnNames = cells.map(normalizeColumnName);
+  const columnNames = cells.map(normalizeName);
   return REQUIRED_COLUMNS.filter((columnName) => columnNames.includes(columnName)).length;
 }
 
@@ -37,7 +39,7 @@ export function detectDelimiter(text) {
 export function readHeader(rows, knownColumnCount) {
   const rowIndex = rows.findIndex((cells) => countKnownColumns(cells) >= knownColumnCount);
   if (rowIndex === -1) throw new LedgerError('missingHeader');
-  const columnNames = rows[rowIndex].map(normalizeColumnName);
+  const columnNames = rows[rowIndex].map(normalizeName);
 
   const missingColumns = REQUIRED_COLUMNS.filter((name) => !columnNames.includes(name));
   if (missingColumns.length > 0) throw new LedgerError('missingColumns', { columns: missingColumns.join(', ') });

@@ -13,13 +13,13 @@ function createSecurityResolver(securitiesById) {
       const matches = securitiesByCode.get(code) ?? [];
       if (matches.length === 1) return { securityId: matches[0].id };
       return {
-        error: createCellError({ code: matches.length > 1 ? 'ambiguousCode' : 'unknownSecurity' }, 'code', code),
+        error: createCellError(matches.length > 1 ? 'ambiguousCode' : 'unknownSecurity', 'code', code),
       };
     }
     const security = securitiesById.get(securityId);
-    if (!security) return { error: createCellError({ code: 'unknownSecurity' }, 'securityId', securityId) };
+    if (!security) return { error: createCellError('unknownSecurity', 'securityId', securityId) };
     if (security.code !== code && securitiesByCode.has(code)) {
-      return { error: createCellError({ code: 'conflictingCode' }, 'code', code) };
+      return { error: createCellError('conflictingCode', 'code', code) };
     }
     return { securityId: security.id };
   };
@@ -45,8 +45,8 @@ export function mergeSecurities(storedSecurities, rowsByType, importedAt) {
     const id = securityId || (matches[0]?.id ?? deriveId(`security|${code}`));
     if (matches.length > 1 || rowNumbersById.has(id)) {
       const error = securityId
-        ? createCellError({ code: 'repeatedId' }, 'securityId', securityId)
-        : createCellError({ code: 'ambiguousCode' }, 'code', code);
+        ? createCellError('repeatedId', 'securityId', securityId)
+        : createCellError('ambiguousCode', 'code', code);
       skippedRows.push({ rowNumber, error });
       return;
     }

@@ -1,13 +1,8 @@
-import {
-  createFieldError,
-  createLastPriceRowSchema,
-  createSecuritySchema,
-  createTradeSchema,
-} from '@/domain/input/schemas';
+import { createLastPriceRowParsers, createSecurityParsers, createTradeParsers, TRADE_AMOUNT_CHECK } from '@/domain/input/fieldParsers';
 import { LedgerError } from '@/domain/LedgerError';
 
 import { createCellError } from './columns';
-import { detectDelimiter, readHeader } from './header';
+import { detectDelimiter, normalizeName, readHeader } from './header';
 import { splitRows } from './splitRows';
 import { decodeTextCell } from './textCells';
 
@@ -25,11 +20,12 @@ function hasText(cell) {
 
 /** Returns a function from a row's cells to `{ rowNumber, error }` or to the row's identifiers and validated values. */
 function createRowParser({ cellIndexes, columnCount }, decimalMark) {
-  const describeRecord = (schema) => ({ schema, fieldNames: Object.keys(schema.shape) });
-  const recordFormats = new Map([
-    ['security', describeRecord(createSecuritySchema(decimalMark))],
-    ['trade', describeRecord(createTradeSchema(decimalMark))],
-    ['last_price', describeRecord(createLastPriceRowSchema(decimalMark))],
+  const listFields = (parsers) => Object.entries(parsers).map(([fieldName, parseField]) => ({ fieldName, parseField }));
+  const fieldsByRecordType = new Map([
+    ['security', listFields(createSecurityParsers(decimalMark))],
+    ['trade', listFields(createTradeParsers(decimalMark))],
+    ['last_price', listFields(createLastPriceRowParsers(decimalMark))],
+    ['archived', []],
   ]);
 
   function readCell(cells, fieldName) {
@@ -37,35 +33,36 @@ function createRowParser({ cellIndexes, columnCount }, decimalMark) {
     return decodeTextCell(fieldName === 'note' ? cell : cell.trim());
   }
 
+  function buildError(cells, { fieldName, errorCode }) {
+    return createCellError(errorCode, fieldName, readCell(cells, fieldName));
+  }
+
   return (cells, rowNumber) => {
     const extraCell = cells.length > columnCount && cells.slice(columnCount).find(hasText);
     if (extraCell) return { rowNumber, error: { code: 'extraCells', values: { cellText: extraCell } } };
 
     const recordTypeText = readCell(cells, 'recordType');
-    const row = {
+    const recordType = fieldsByRecordType.has(recordTypeText) ? recordTypeText : normalizeName(recordTypeText);
+    const fields = fieldsByRecordType.get(recordType);
+    if (!fields) return { rowNumber, error: createCellError('invalidRecordType', 'recordType', recordTypeText) };
+
+    const values = {};
+    for (const { fieldName, parseField } of fields) {
+      const { value, errorCode } = parseField(readCell(cells, fieldName));
+      if (errorCode) return { rowNumber, error: buildError(cells, { fieldName, errorCode }) };
+      values[fieldName] = value;
+    }
+    if (recordType === 'trade' && !TRADE_AMOUNT_CHECK.isSatisfied(values)) {
+      return { rowNumber, error: buildError(cells, TRADE_AMOUNT_CHECK) };
+    }
+    return {
       rowNumber,
-      recordType: recordTypeText.toLowerCase().replace(' ', '_'),
+      recordType,
+      values,
       securityId: readCell(cells, 'securityId'),
       code: readCell(cells, 'code'),
       tradeId: readCell(cells, 'tradeId'),
-      values: null,
     };
-    if (row.recordType === 'archived') return row;
-
-    const recordFormat = recordFormats.get(row.recordType);
-    if (!recordFormat) {
-      return { rowNumber, error: createCellError({ code: 'invalidRecordType' }, 'recordType', recordTypeText) };
-    }
-    const input = {};
-    for (const fieldName of recordFormat.fieldNames) input[fieldName] = readCell(cells, fieldName);
-    const result = recordFormat.schema.safeParse(input);
-    if (!result.success) {
-      const [{ path, message }] = result.error.issues;
-      const [fieldName] = path;
-      return { rowNumber, error: createCellError(createFieldError(fieldName, message), fieldName, input[fieldName]) };
-    }
-    row.values = result.data;
-    return row;
   };
 }
 

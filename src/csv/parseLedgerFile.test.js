@@ -51,6 +51,7 @@ test.each([
     CLEAN_CSV.replace(CLEAN_LINES[0], (header) => header.toUpperCase().replaceAll('_', ' ')),
   ],
   ['record types and sides in another case', CLEAN_CSV.replaceAll('\ntrade', '\nTrade').replace('sell', ' SELL ')],
+  ['full-width letters', CLEAN_CSV.replaceAll('\ntrade', '\nｔｒａｄｅ').replace('buy', 'ＢＵＹ')],
   ['Chinese sides', CLEAN_CSV.replace('buy', '买入').replace('sell', '卖出')],
   ['rows in reverse order', [CLEAN_LINES[0], ...CLEAN_LINES.slice(1).toReversed()].join('\n')],
   ['codes as text formulas', CLEAN_CSV.replaceAll('000001', '="000001"')],

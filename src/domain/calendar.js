@@ -3,6 +3,7 @@
 
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
+const UTC_DATE_LENGTH = 'yyyy-mm-dd'.length;
 
 /** Returns the number of the local calendar day that contains `instant`, a Date or a timestamp. */
 export function getDayNumber(instant) {
@@ -13,6 +14,24 @@ export function getDayNumber(instant) {
 /** Returns the Date at which local day `dayNumber` starts. */
 export function getDayStart(dayNumber) {
   return new Date(1970, 0, 1 + dayNumber);
+}
+
+/** The local midnight within each UTC date. There is one Map per UTC offset, so a change of time zone starts a new one. */
+const dayBoundaryCaches = {};
+
+/** Returns the equivalent of `getDayNumber` for passes over many timestamps. It constructs Dates once per UTC date. */
+export function createDayNumberLookup() {
+  const dayBoundaries = (dayBoundaryCaches[new Date().getTimezoneOffset()] ??= new Map());
+  return (timestamp) => {
+    const utcDate = timestamp.slice(0, UTC_DATE_LENGTH);
+    let boundary = dayBoundaries.get(utcDate);
+    if (!boundary) {
+      const dayNumber = getDayNumber(`${utcDate}T00:00:00.000Z`) + 1;
+      boundary = { dayNumber, startTimestamp: getDayStart(dayNumber).toISOString() };
+      dayBoundaries.set(utcDate, boundary);
+    }
+    return timestamp < boundary.startTimestamp ? boundary.dayNumber - 1 : boundary.dayNumber;
+  };
 }
 
 export function getMonthNumber(dayNumber) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/ui';
-import { createFieldError } from '@/domain/input/schemas';
+import { createFieldError } from '@/domain/input/fieldParsers';
 import { FIELD_RULES } from '@/domain/limits';
 import { useFormatters } from '@/i18n/useFormatters';
 import { SPACING, useIsCompact } from '@/theme';
