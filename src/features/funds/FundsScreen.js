@@ -1,8 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, MessageView, Screen, Text } from '@/components/ui';
-import { usePositions } from '@/store/hooks';
 import { selectFunds } from '@/store/selectors';
 import { RADII, SPACING } from '@/theme';
 
@@ -15,6 +15,7 @@ import { MonthlyProfitCard } from './MonthlyProfitCard';
 import { ProfitOverTimeCard } from './ProfitOverTimeCard';
 import { RequiredCashCard } from './RequiredCashCard';
 import { SecurityBreakdownCard } from './SecurityBreakdownCard';
+import { useFocusedPositions } from './useFocusedPositions';
 
 function NoFundsView({ hasArchived }) {
   const { t } = useTranslation();
@@ -50,9 +51,8 @@ function FundsCards({ funds: { summaries, totals, allocation, profitSeries, prof
   );
 }
 
-export function FundsScreen() {
+const FundsPanel = memo(function FundsPanel({ funds }) {
   const { t } = useTranslation();
-  const funds = selectFunds(usePositions());
   const hasArchived = funds.archivedCount > 0;
   return (
     <Screen hasTopInset={false}>
@@ -68,6 +68,10 @@ export function FundsScreen() {
       </GradientScrollView>
     </Screen>
   );
+});
+
+export function FundsScreen() {
+  return <FundsPanel funds={selectFunds(useFocusedPositions())} />;
 }
 
 const styles = StyleSheet.create({

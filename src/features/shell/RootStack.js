@@ -16,7 +16,7 @@ export function RootStack() {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isDisclaimerAccepted}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="securities/new" />

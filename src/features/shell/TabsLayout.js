@@ -34,7 +34,7 @@ export function TabsLayout() {
     elevation: 0,
   };
   return (
-    <Tabs screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
+    <Tabs screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
       <Tabs.Screen name="index" options={buildTabOptions(t('securities.title'), 'layers')} />
       <Tabs.Screen name="funds" options={buildTabOptions(t('funds.title'), 'pie-chart')} />
       <Tabs.Screen name="settings" options={buildTabOptions(t('settings.title'), 'settings')} />
