@@ -4,6 +4,10 @@ const TIMESTAMP_LENGTH = '2026-01-01T00:00:00.000Z'.length;
 const SECURITY_TEXT_FIELDS = ['id', 'generationId', 'code', 'name'];
 const SECURITY_NUMBER_FIELDS = ['startPrice', 'stepPct', 'sharesPerLevel', 'levels', 'capital', 'feeRate', 'minFee'];
 
+function isTimestamp(value) {
+  return value?.length === TIMESTAMP_LENGTH && Date.parse(value) > 0;
+}
+
 export function isSettingsRecord(record) {
   return Number.isInteger(record?.schemaVersion);
 }
@@ -13,8 +17,7 @@ export function isSecurityRecord(record) {
     SECURITY_TEXT_FIELDS.every((fieldName) => typeof record?.[fieldName] === 'string') &&
     SECURITY_NUMBER_FIELDS.every((fieldName) => typeof record[fieldName] === 'number' && record[fieldName] >= 0) &&
     record.startPrice > 0 &&
-    (record.lastPrice === null ||
-      (typeof record.lastPrice === 'number' && record.lastPriceAt?.length === TIMESTAMP_LENGTH))
+    (record.lastPrice === null || (typeof record.lastPrice === 'number' && isTimestamp(record.lastPriceAt)))
   );
 }
 
@@ -28,6 +31,6 @@ export function isTradeRecord(record) {
     typeof record.fee === 'number' &&
     typeof record.levelIndex === 'number' &&
     typeof record.note === 'string' &&
-    record.tradedAt?.length === TIMESTAMP_LENGTH
+    isTimestamp(record.tradedAt)
   );
 }

@@ -24,7 +24,13 @@ export function FigureCells({ cells, valueVariant }) {
       {cells.map(({ label, value, tone, onPress }, index) => {
         const Cell = onPress ? Touchable : View;
         return (
-          <Cell key={label} accessible aria-label={`${label}, ${value}`} style={[cellStyle, index > 0 && dividerStyle]} onPress={onPress}>
+          <Cell
+            key={label}
+            accessible
+            aria-label={`${label}, ${value}`}
+            style={[cellStyle, index > 0 && dividerStyle]}
+            onPress={onPress}
+          >
             <FittedText variant="caption" tone="secondary">
               {label}
             </FittedText>
@@ -40,8 +46,22 @@ export function FigureCells({ cells, valueVariant }) {
 
 const useStyles = createThemedStyles((colors) => ({
   columns: { flexDirection: 'row' },
-  columnCell: { flex: 1, paddingLeft: SPACING.cardPadding, paddingRight: 6, paddingVertical: 9, justifyContent: 'space-between', gap: 2 },
-  rowCell: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.cardPadding, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  columnCell: {
+    flex: 1,
+    paddingLeft: SPACING.cardPadding,
+    paddingRight: 6,
+    paddingVertical: 9,
+    justifyContent: 'space-between',
+    gap: 2,
+  },
+  rowCell: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.cardPadding,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
   leftDivider: { borderLeftWidth: 1, borderLeftColor: colors.border },
   topDivider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createThemedStyles, MOTION_DURATION_MS, RADII, useColors } from '@/theme';
 
 import { FittedText } from './Text';
-import { getVerticalHitSlop, Touchable } from './Touchable';
+import { getExtendedTargetStyle, Touchable } from './Touchable';
 
 const SEGMENT_HEIGHTS = { small: 24, medium: 32, large: 38 };
 
@@ -35,8 +35,8 @@ export function SegmentedControl({ options, value, onChange, size = 'medium', fi
             role="tab"
             aria-label={option.label}
             aria-selected={option.value === value}
-            hitSlop={getVerticalHitSlop(SEGMENT_HEIGHTS[size])}
-            style={[styles.segment, { minHeight: SEGMENT_HEIGHTS[size] }]}
+
+            style={[styles.segment, getExtendedTargetStyle(SEGMENT_HEIGHTS[size])]}
             onPress={() => onChange(option.value)}
           >
             <FittedText

@@ -69,6 +69,6 @@ export function FittedText({ variant = 'figure', style, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  text: { fontVariant: ['tabular-nums'], includeFontPadding: false },
   fitted: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -8,6 +8,12 @@ export function getVerticalHitSlop(height) {
   return { top: extension, bottom: extension };
 }
 
+/** Returns a style with the same effect, for a control whose parent is no taller; hit slop ends at the parent's edge. */
+export function getExtendedTargetStyle(height) {
+  const extension = getVerticalHitSlop(height).top;
+  return { minHeight: SIZES.touchTarget, marginVertical: -extension, paddingVertical: extension };
+}
+
 /** A Pressable that fades while pressed or disabled. */
 export function Touchable({ role = 'button', disabled = false, style, ...pressableProps }) {
   return (

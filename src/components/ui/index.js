@@ -24,4 +24,4 @@ export { FittedText, Text } from './Text';
 export { TextField } from './TextField';
 export { TabTitleBar, TitleBar } from './TitleBar';
 export { ToastProvider, useShowToast } from './Toast';
-export { getVerticalHitSlop, Touchable } from './Touchable';
+export { getExtendedTargetStyle, getVerticalHitSlop, Touchable } from './Touchable';

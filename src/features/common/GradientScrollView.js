@@ -18,7 +18,6 @@ export function GradientScrollView({ header, headerStyle, children }) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isPastHeader, setIsPastHeader] = useState(false);
-  
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     setIsScrolled(contentOffset.y > 0);
@@ -39,7 +38,11 @@ export function GradientScrollView({ header, headerStyle, children }) {
         </View>
         {children}
       </ScrollView>
-      {isScrolled && <View style={[styles.backdrop, { height: insets.top, backgroundColor: colors.background }]}>{!isPastHeader && <HeaderGradient style={{ height: headerHeight }} />}</View>}
+      {isScrolled && (
+        <View style={[styles.backdrop, { height: insets.top, backgroundColor: colors.background }]}>
+          {!isPastHeader && <HeaderGradient style={{ height: headerHeight }} />}
+        </View>
+      )}
     </>
   );
 }

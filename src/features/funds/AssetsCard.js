@@ -14,12 +14,13 @@ import { getSliceColor } from './sliceColors';
 const DIMMED_ALPHA_HEX = '4D';
 
 function LegendRow({ entry, isSelected, onPress }) {
+  const isCompact = useIsCompact();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={`${entry.name}, ${entry.shareText}, ${entry.amountText}`}
       aria-selected={isSelected}
-      style={[styles.legendRow, isSelected && styles.selectedLegendRow]}
+      style={[styles.legendRow, isCompact && styles.fullHeightLegendRow, isSelected && styles.selectedLegendRow]}
       onPress={onPress}
     >
       <View style={[styles.swatch, { backgroundColor: entry.color }]} />
@@ -112,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 8,
   },
+  fullHeightLegendRow: { minHeight: SIZES.touchTarget },
   selectedLegendRow: { backgroundColor: colors.primaryTint },
   swatch: { width: 8, height: 8, borderRadius: 3 },
   legendName: { flex: 1 },

@@ -2,7 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FittedText, getVerticalHitSlop, Icon, IconButton, Row, Text, Touchable, useHasLongFigure } from '@/components/ui';
+import {
+  FittedText,
+  getExtendedTargetStyle,
+  getVerticalHitSlop,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useHasLongFigure,
+} from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLedgerActions, usePreference } from '@/store/hooks';
 import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
@@ -105,7 +115,7 @@ export function FundsHeader({ funds: { totals, summaries } }) {
           {['totalProfit', 'overallReturn'].map((name) => (
             <Touchable
               key={name}
-              hitSlop={getVerticalHitSlop(PILL_HEIGHT)}
+
               style={styles.pillFigure}
               {...getFigureProps(name)}
             >
@@ -121,7 +131,11 @@ export function FundsHeader({ funds: { totals, summaries } }) {
       </View>
       <View style={[styles.tiles, !areTilesStacked && styles.tileColumns]}>
         {TILE_FIGURE_NAMES.map((name) => (
-          <Touchable key={name} style={[styles.translucent, styles.tile, areTilesStacked ? styles.stackedTile : styles.stretched]} {...getFigureProps(name)}>
+          <Touchable
+            key={name}
+            style={[styles.translucent, styles.tile, areTilesStacked ? styles.stackedTile : styles.stretched]}
+            {...getFigureProps(name)}
+          >
             <FittedText variant="caption" tone="onHeader">
               {formulas[name].title}
             </FittedText>
@@ -164,11 +178,17 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     backgroundColor: colors.surface,
   },
-  pillFigure: { minHeight: PILL_HEIGHT, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pillFigure: {
+    ...getExtendedTargetStyle(PILL_HEIGHT),
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   tiles: { gap: 8 },
- tileColumns: { flexDirection: 'row' },
+  tileColumns: { flexDirection: 'row' },
   tile: { padding: 10, gap: 2, borderRadius: RADII.card, justifyContent: 'space-between' },
- stackedTile: { minHeight: SIZES.touchTarget, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center' },
+  stackedTile: { minHeight: SIZES.touchTarget, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center' },
   warning: {
     minHeight: SIZES.iconButton,
     marginTop: -4,

@@ -68,7 +68,7 @@ export function SummaryCard({ summary, onLayout }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.cardGap },
   headline: { padding: SPACING.cardPadding, gap: SPACING.cardGap },
- headlineColumns: { flexDirection: 'row' },
+  headlineColumns: { flexDirection: 'row' },
   profitColumn: { flex: 1 },
   profitFigure: { gap: 4, paddingBottom: 4 },
   returnFigure: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 6 },
