@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { renderRouter } from 'expo-router/testing-library';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Modal, View } from 'react-native';
 
 import { AppProviders } from '@/features/shell/AppProviders';
 
-import { toTimestamp } from './ledgerBuilders';
+import { buildPosition, toTimestamp } from './ledgerBuilders';
 import { createSeededStorage, loadStore } from './storeHelpers';
 
 const CURRENT_TIME = toTimestamp('2026-11-05 15:08:20');
@@ -57,6 +57,17 @@ export async function renderApp({ positions = [], settings, storage, url = '/', 
   };
 }
 
+/** Renders Security Detail for a ledger of one position, built from `positionOptions`. */
+export function renderDetail(positionOptions) {
+  return renderApp({ positions: [buildPosition(positionOptions)], url: '/securities/alpha' });
+}
+
+/** Gives the profit chart a width, without which it draws nothing. */
+export async function layOutChart() {
+  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 280 } } });
+  await flushUpdates();
+}
+
 export async function pressElement(element) {
   await act(async () => {
     fireEvent.press(element);
@@ -88,9 +99,10 @@ export async function recordTrade(sideLabel, valuesByLabel) {
   await pressButton('Save');
 }
 
-/** Returns the accessible element around the last occurrence of the text `label`. */
+/** Returns the accessible element around the text `label`, within the open sheet if there is one. */
 export function getRow(label) {
-  let element = screen.getAllByText(label).at(-1).parent;
+  const container = screen.UNSAFE_queryByType(Modal) ?? screen.root;
+  let element = within(container).getByText(label).parent;
   while (!(element.type === 'View' && element.props.accessible)) element = element.parent;
   return element;
 }

@@ -1,4 +1,9 @@
-import { createLastPriceRowParsers, createSecurityParsers, createTradeParsers, TRADE_AMOUNT_CHECK } from '@/domain/input/fieldParsers';
+import {
+  createLastPriceRowParsers,
+  createSecurityParsers,
+  createTradeParsers,
+  TRADE_AMOUNT_CHECK,
+} from '@/domain/input/fieldParsers';
 import { LedgerError } from '@/domain/LedgerError';
 
 import { createCellError } from './columns';

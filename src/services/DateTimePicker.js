@@ -21,7 +21,7 @@ function openAndroidDialog(options) {
 }
 
 /** Android has no combined mode, so a time dialog follows the date dialog. */
-function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
+export function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
   const openDialogs = useEffectEvent(async () => {
     let date = await openAndroidDialog({ mode: 'date', value, minimumDate, maximumDate });
     if (date && mode === 'datetime') date = await openAndroidDialog({ mode: 'time', value: date, is24Hour: true });
@@ -34,7 +34,7 @@ function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfir
   return null;
 }
 
-function IosDateTimePicker({ mode, value, minimumDate, maximumDate, renderSheet }) {
+export function IosDateTimePicker({ mode, value, minimumDate, maximumDate, renderSheet }) {
   const { i18n } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
   const [selectedDate, setSelectedDate] = useState(value);

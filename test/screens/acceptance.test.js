@@ -12,11 +12,10 @@ import {
   pressElement,
   recordTrade,
   renderApp,
+  renderDetail,
   selectOption,
   selectTab,
 } from '../renderApp';
-
-const renderDetail = (trades) => renderApp({ positions: [buildPosition({ trades })], url: '/securities/alpha' });
 
 test('check 1: the disclaimer is accepted once', async () => {
   const app = await renderApp({ storage: createMemoryStorage() });
@@ -47,7 +46,7 @@ test('check 2: a new security lists its levels with no triggers', async () => {
 });
 
 test('check 3: a buy triggers its level and adds to the holding', async () => {
-  await renderDetail([]);
+  await renderDetail();
 
   await recordTrade('Buy', { Price: '0.948', Quantity: '100' });
 
@@ -56,7 +55,7 @@ test('check 3: a buy triggers its level and adds to the holding', async () => {
 });
 
 test('check 4: a sell shows a profit of 10.40 in red', async () => {
-  await renderDetail([buildBuy(0.948, 100)]);
+  await renderDetail({ trades: [buildBuy(0.948, 100)] });
 
   await recordTrade('Sell', { Price: '1.052', Quantity: '100' });
 
@@ -65,7 +64,7 @@ test('check 4: a sell shows a profit of 10.40 in red', async () => {
 });
 
 test('check 5: a sell beyond the holding is refused', async () => {
-  const app = await renderDetail([buildBuy(0.948, 100)]);
+  const app = await renderDetail({ trades: [buildBuy(0.948, 100)] });
 
   await recordTrade('Sell', { Price: '1.052', Quantity: '200' });
 
@@ -74,7 +73,7 @@ test('check 5: a sell beyond the holding is refused', async () => {
 });
 
 test('check 6: Funds adds the capital to the profit', async () => {
-  await renderDetail([buildBuy(0.948, 100), buildSell(1.052, 100)]);
+  await renderDetail({ trades: [buildBuy(0.948, 100), buildSell(1.052, 100)] });
 
   await pressButton('Edit security');
   await fillFields({ 'Allocated capital': '10,000' });
@@ -98,7 +97,7 @@ test('check 7: a trade leaves the other security, one tap away, unchanged', asyn
 });
 
 test('check 8: deleting the buy that a sell depends on is blocked', async () => {
-  const app = await renderDetail([buildBuy(0.948, 100), buildSell(1.052, 100)]);
+  const app = await renderDetail({ trades: [buildBuy(0.948, 100), buildSell(1.052, 100)] });
 
   await selectTab('Trades');
   await pressButton(/0.948 × 100/);
@@ -140,7 +139,7 @@ test('check 10: a bad row is reported and the other rows are imported', async ()
 });
 
 test('check 11: a last price below the average cost shows the loss in green', async () => {
-  await renderDetail([buildBuy(1, 100)]);
+  await renderDetail({ trades: [buildBuy(1, 100)] });
 
   await fillFields({ 'Last price': '0.9' });
   await pressButton('Save last price');

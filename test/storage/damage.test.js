@@ -13,6 +13,7 @@ const DAMAGES = {
   'a trade with no price': (values) => editValue(values, findChunkKey(values, 0), '"price":1,', ''),
   'a trade on a level outside the grid': (values) =>
     editValue(values, findChunkKey(values, 0), '"levelIndex":0', '"levelIndex":9'),
+  'a trade with an invalid time': (values) => editValue(values, findChunkKey(values, 0), '2026-03-02', '2026-03-xx'),
   'a negative holding': (values) => editValue(values, findChunkKey(values, 0), 'buy', 'sell'),
   'invalid JSON in securities': (values) => values.set('securities', '[{'),
   'chunks with no securities key': (values) => values.delete('securities'),

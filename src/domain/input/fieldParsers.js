@@ -30,7 +30,9 @@ function createTextParser({ isRequired, isTrimmed, maxLength }) {
 }
 
 function createNumberParsers(fieldNames, decimalMark) {
-  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, (text) => parseNumber(text, FIELD_RULES[fieldName], decimalMark)]));
+  return Object.fromEntries(
+    fieldNames.map((fieldName) => [fieldName, (text) => parseNumber(text, FIELD_RULES[fieldName], decimalMark)]),
+  );
 }
 
 function createTimestampParser() {

@@ -24,7 +24,10 @@ export function createSecuritySchema(decimalMark) {
 
 export function createTradeSchema(decimalMark) {
   const { isSatisfied, fieldName, errorCode } = TRADE_AMOUNT_CHECK;
-  return createObjectSchema(createTradeParsers(decimalMark)).refine(isSatisfied, { path: [fieldName], message: errorCode });
+  return createObjectSchema(createTradeParsers(decimalMark)).refine(isSatisfied, {
+    path: [fieldName],
+    message: errorCode,
+  });
 }
 
 export function createPriceUpdateSchema(decimalMark) {
