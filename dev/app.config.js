@@ -8,6 +8,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/splash-light.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/splash-light.png') },
   plugins: [['expo-router', { sitemap: false }]],
 };

@@ -21,7 +21,7 @@ defineCapture('security detail', async ({ app, page, t, matchPrefix, captureScre
   await captureScreen('detail-trades-filtered');
   await app.pressButton(t('trades.date'));
   await captureScreen('detail-date-filter');
-  await page.getByRole('radio', { name: t('trades.datePresets.today') }).tap();
+  await app.selectOption(t('trades.datePresets.today'));
   await captureScreen('detail-trades-no-match');
   await app.selectTab(t('detail.tabs.chart'));
   await app.startDrag(page.getByRole('slider'), { x: 58 });

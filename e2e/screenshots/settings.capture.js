@@ -11,7 +11,7 @@ const EDITED_SAMPLE = [
   'trade,,159915,,,,,,,,,,sell,2.7,90000,,2026-11-06 10:10,',
 ].join('\n');
 
-defineCapture('settings', async ({ app, page, t, matchPrefix, captureScreen, captureScrolling }) => {
+defineCapture('settings', async ({ app, t, matchPrefix, captureScreen, captureScrolling }) => {
   await app.openLedger(loadSamplePositions(), '/settings');
   await app.pressButton(matchPrefix('settings.language'));
   await captureScreen('settings-language');
@@ -25,7 +25,7 @@ defineCapture('settings', async ({ app, page, t, matchPrefix, captureScreen, cap
   await app.answerAlert(t('common.ok'));
   await app.pickFile(matchPrefix('backup.import'), EDITED_SAMPLE);
   await captureScrolling('import');
-  await page.getByRole('radio', { name: matchPrefix('backup.modes.replace') }).tap();
+  await app.selectOption(matchPrefix('backup.modes.replace'));
   await app.pressButton(t('backup.modes.replace'));
   await captureScreen('import-replace');
 });

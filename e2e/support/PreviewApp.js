@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { createSeededStorage } from '../../test/storeHelpers';
 
+const FLING_TIMEOUT_MS = 200;
+
 /** Runs in the page. It replaces the content of the preview's storage, which is idb-keyval's default store. */
 function writeStorageEntries(entries) {
   return new Promise((resolve) => {
@@ -54,6 +56,10 @@ export class PreviewApp {
     await this.page.getByRole('tab', { name, exact: true }).tap();
   }
 
+  async selectOption(name) {
+    await this.page.getByRole('radio', { name, exact: true }).tap();
+  }
+
   async fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) await this.getField(label).fill(value);
   }
@@ -95,6 +101,8 @@ export class PreviewApp {
 
   async swipeLeft(locator) {
     const endDrag = await this.startDrag(locator, { x: -170 });
+    // Lifting a moving finger starts a fling, during which Chromium swallows the next tap.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await endDrag();
   }
 }
