@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { createThemedStyles, FONT_FAMILIES, TEXT_SCALE_LIMIT, TEXT_VARIANTS, useColors } from '@/theme';
 
 import { FieldError, FieldLabel, useFieldStyles } from './Field';
 import { Text } from './Text';
+
+// Android selects the text again on the first layout after focus, so the second keystroke could replace the first.
+const CAN_SELECT_ON_FOCUS = Platform.OS !== 'android';
 
 /**
  * A labelled input. `suffix` is a unit, and `leading` and `trailing` are elements inside the box. `isInvalid` marks
@@ -20,6 +23,7 @@ export function TextField({
   isInvalid = Boolean(errorMessage),
   isLarge = false,
   isFreeText = false,
+  selectTextOnFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -55,6 +59,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorMessage}
           autoComplete="off"
+          selectTextOnFocus={selectTextOnFocus && CAN_SELECT_ON_FOCUS}
           maxFontSizeMultiplier={TEXT_SCALE_LIMIT}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
