@@ -8,6 +8,7 @@ import { Root } from '@/Root';
 
 import { seedStorage } from '../seedStorage';
 import { browserServices } from './browserServices';
+import { cancelClicksAfterDrag } from './cancelClicksAfterDrag';
 import { observeFittedText } from './observeFittedText';
 
 async function loadSampleLedger(options) {
@@ -27,6 +28,7 @@ function restartApp() {
 
 const ledgerPreparation = applyLedgerParameter();
 observeFittedText();
+cancelClicksAfterDrag();
 
 function PreparedRoot() {
   use(ledgerPreparation);

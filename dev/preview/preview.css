@@ -109,7 +109,7 @@ div:has(+ input[role='switch']) {
   }
 
   #root {
-    box-shadow: 0 16px 48px rgb(30 27 57 / 22%);
+    outline: 1px solid #cfcae3;
   }
 
   .preview-controls {
