@@ -27,8 +27,10 @@ export function replaceSecurity(position, security) {
   return createPosition(security, reassignLevels(position.enteredTrades, security));
 }
 
-export function appendTrade({ security, enteredTrades }, trade) {
-  return createPosition(security, enteredTrades.concat(trade));
+export function appendTrade({ security, enteredTrades, trades }, trade) {
+  const isBackdated = trades.length > 0 && trade.tradedAt < trades.at(-1).tradedAt;
+  if (isBackdated) return createPosition(security, enteredTrades.concat(trade));
+  return { security, enteredTrades: enteredTrades.concat(trade), trades: trades.concat(trade) };
 }
 
 /** Replaces the trade that has `trade.id`. It keeps its index in the entry order. */
