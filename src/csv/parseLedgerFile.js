@@ -51,6 +51,12 @@ function createRowParser({ cellIndexes, columnCount }, decimalMark) {
     const fields = fieldsByRecordType.get(recordType);
     if (!fields) return { rowNumber, error: createCellError('invalidRecordType', 'recordType', recordTypeText) };
 
+    // An unquoted "100,000" shifts a security's later values right, where each would still be a valid number.
+    const tradeId = readCell(cells, 'tradeId');
+    if (recordType === 'security' && tradeId !== '') {
+      return { rowNumber, error: createCellError('shiftedCells', 'tradeId', tradeId) };
+    }
+
     const values = {};
     for (const { fieldName, parseField } of fields) {
       const { value, errorCode } = parseField(readCell(cells, fieldName));
@@ -66,7 +72,7 @@ function createRowParser({ cellIndexes, columnCount }, decimalMark) {
       values,
       securityId: readCell(cells, 'securityId'),
       code: readCell(cells, 'code'),
-      tradeId: readCell(cells, 'tradeId'),
+      tradeId,
     };
   };
 }

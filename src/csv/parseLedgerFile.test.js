@@ -94,6 +94,12 @@ test.each([
   expect(listSkippedRows(plan)).toEqual([`row 3: ${expectedReason}`]);
 });
 
+test('skips a security row whose columns are shifted by an unquoted thousands separator', () => {
+  const plan = planCsvImport(buildCsv([buildSecurityRow({ capital: '100,000' })]));
+
+  expect(listSkippedRows(plan)).toEqual([expect.stringContaining('row 2: trade_id must be empty in a security row')]);
+});
+
 test('numbers rows as a spreadsheet does, across title rows and multi-line cells', () => {
   const text = `Title\n\n${buildCsv([buildSecurityRow(), buildTradeRow({ note: '"a\nb"' }), buildTradeRow({ price: 0 })])}`;
 

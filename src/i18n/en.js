@@ -492,6 +492,7 @@ export const en = {
     noValidRecords: 'The file has no valid security or trade to import.',
     invalidRecordType: '{{field}} must be security, trade, last_price or archived',
     extraCells: 'there is a value beyond the last column',
+    shiftedCells: '{{field}} must be empty in a security row; a comma in a number may have shifted the columns',
     unknownSecurity: '{{field}} matches no security',
     ambiguousCode: '{{field}} belongs to more than one security, so security_id is needed',
     conflictingCode: '{{field}} and security_id name different securities',

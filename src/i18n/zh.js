@@ -475,6 +475,7 @@ export const zh = {
     noValidRecords: '文件中没有可导入的标的或成交。',
     invalidRecordType: '{{field}}必须是 security、trade、last_price 或 archived',
     extraCells: '最后一列之后还有内容',
+    shiftedCells: '标的行的 {{field}} 必须为空，可能是数字中的逗号使各列错位',
     unknownSecurity: '{{field}}没有对应的标的',
     ambiguousCode: '{{field}}对应多个标的，请填写 security_id',
     conflictingCode: '{{field}}与 security_id 指向不同的标的',
