@@ -27,7 +27,7 @@ const NOTE_FRAGMENTS = [
 ];
 const createTextArbitrary = (maxLength) => fc.string({ unit: fc.constantFrom(...NOTE_FRAGMENTS), maxLength });
 
-export const priceArbitrary = createDecimalArbitrary(1, 30_000, 1000);
+const priceArbitrary = createDecimalArbitrary(1, 30_000, 1000);
 
 export const gridArbitrary = fc.record({
   startPrice: priceArbitrary,

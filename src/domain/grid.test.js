@@ -55,7 +55,7 @@ describe('findNearestLevel', () => {
       fc.property(gridArbitrary, fc.integer({ min: 1, max: 40_000 }), (grid, priceMilli) => {
         const gridLevels = buildGridLevels(grid);
         const getDistance = (level) => Math.abs(level.priceMilli - priceMilli);
-        const [expectedLevel] = gridLevels.toSorted(
+        const [expectedLevel] = [...gridLevels].sort(
           (left, right) =>
             getDistance(left) - getDistance(right) || Math.abs(left.levelIndex) - Math.abs(right.levelIndex),
         );

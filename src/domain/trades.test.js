@@ -7,7 +7,7 @@ import { groupTradesByDay, sortTradesByTime } from './trades';
 test('sorts like a stable sort by time', () => {
   fc.assert(
     fc.property(fc.array(tradeValuesArbitrary, { maxLength: 40, size: 'max' }), (trades) => {
-      const expectedTrades = trades.toSorted((left, right) => left.tradedAt.localeCompare(right.tradedAt));
+      const expectedTrades = [...trades].sort((left, right) => left.tradedAt.localeCompare(right.tradedAt));
 
       expect(sortTradesByTime(trades)).toEqual(expectedTrades);
     }),

@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { createThemedStyles, RADII, SIZES } from '@/theme';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { FittedText, Text } from './Text';
 
 export function FieldLabel({ children }) {
   return (
-    <Text variant="label" tone="secondary" numberOfLines={1} aria-hidden>
-      {children}
-    </Text>
+    <FittedText variant="label" tone="secondary" aria-hidden>{children}</FittedText>
   );
 }
 

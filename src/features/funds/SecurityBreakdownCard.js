@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap', rowGap: 2 },
   identity: { maxWidth: '100%', alignItems: 'baseline' },
   name: { flexShrink: 1 },
-  figures: { maxWidth: '100%' },
+  figures: { maxWidth: '100%', marginLeft: 'auto' },
   meter: { width: '46%' },
 });

@@ -1,15 +1,15 @@
 import { formatPrice, formatSignedPercent } from '@/lib/numberFormat';
 import { getProfitTone } from '@/theme';
 
-import { createTermBuilders } from '../common/createTermBuilders';
+import { createFormulaBuilders } from '../common/createFormulaBuilders';
 
 /**
  * Returns the FormulaSheet content of each funds figure, by figure name. `describePart(summary)` returns one
  * security's part of the figure as `{ value, tone, detail }`.
  */
-export function buildFundsFormulas(totals, t, { formatMoney, formatSignedMoney, formatQty }) {
-  const { buildTerm, buildMoneyTerm, describeFigure } = createTermBuilders(t, formatMoney);
-  const hasCapital = totals.capitalCents > 0;
+export function buildFundsFormulas(totals, t, formatters) {
+ const { formatMoney, formatSignedMoney, formatQty } = formatters;
+  const { buildTerm, buildMoneyTerm, describeFigure, describeReturn } = createFormulaBuilders(t, formatters);
 
   return {
     totalAssets: {
@@ -33,13 +33,7 @@ export function buildFundsFormulas(totals, t, { formatMoney, formatSignedMoney, 
     },
     overallReturn: {
       ...describeFigure('overallReturn'),
-      terms: [
-        buildTerm('', 'totalProfit', formatSignedMoney(totals.profitCents)),
-        buildMoneyTerm('÷', hasCapital ? 'totalInvested' : 'peakOutlay', totals.returnDivisorCents),
-      ],
-      result: formatSignedPercent(totals.returnBasisPoints),
-      resultTone: getProfitTone(totals.returnBasisPoints),
-      note: hasCapital ? undefined : t('formulas.peakOutlayNote'),
+...describeReturn(totals, { profitName: 'totalProfit', capitalName: 'totalInvested' }),
       describePart: ({ profitCents, returnDivisorCents, returnBasisPoints }) => ({
         value: formatSignedPercent(returnBasisPoints),
         tone: getProfitTone(returnBasisPoints),

@@ -95,7 +95,6 @@ export function DetailList({ position, viewState }) {
     <View style={styles.viewport} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
       <FlashList
         ref={listRef}
-        testID="detail-list"
         data={items}
         keyExtractor={(item) => item.key ?? item.type}
         getItemType={(item) => item.type}

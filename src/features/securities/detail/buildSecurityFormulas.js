@@ -1,15 +1,15 @@
-import { formatPrice, formatSignedPercent } from '@/lib/numberFormat';
+import { formatPrice } from '@/lib/numberFormat';
 import { getProfitTone } from '@/theme';
 
-import { createTermBuilders } from '../../common/createTermBuilders';
+import { createFormulaBuilders } from '../../common/createFormulaBuilders';
 
 /** Returns the FormulaSheet content of each summary figure, by figure name. */
-export function buildSecurityFormulas(summary, t, { formatMoney, formatSignedMoney, formatQty }) {
-  const { buildTerm, buildMoneyTerm, describeFigure } = createTermBuilders(t, formatMoney);
+export function buildSecurityFormulas(summary, t, formatters) {
+ const { formatMoney, formatSignedMoney, formatQty } = formatters;
+  const { buildTerm, buildMoneyTerm, describeFigure, describeReturn } = createFormulaBuilders(t, formatters);
   const sellFeeCents = summary.totalFeeCents - summary.buyFeeCents;
   const netBuyCents = summary.totalBuyCents + summary.buyFeeCents;
   const holdingText = formatQty(summary.holdingQty);
-  const hasCapital = summary.capitalCents > 0;
 
   return {
     profit: {
@@ -25,13 +25,7 @@ export function buildSecurityFormulas(summary, t, { formatMoney, formatSignedMon
     },
     return: {
       ...describeFigure('return'),
-      terms: [
-        buildTerm('', 'cumulativeProfit', formatSignedMoney(summary.profitCents)),
-        buildMoneyTerm('÷', hasCapital ? 'capital' : 'peakOutlay', summary.returnDivisorCents),
-      ],
-      result: formatSignedPercent(summary.returnBasisPoints),
-      resultTone: getProfitTone(summary.returnBasisPoints),
-      note: hasCapital ? undefined : t('formulas.peakOutlayNote'),
+...describeReturn(summary, { profitName: 'cumulativeProfit', capitalName: 'capital' }),
     },
     holding: {
       ...describeFigure('holding'),
