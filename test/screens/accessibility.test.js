@@ -17,7 +17,9 @@ test.each([
 ])('every control at %s has a role and a name', async (url) => {
   await renderApp({ positions: LEDGER_SCENARIOS.lossThroughout, url });
 
-  const controls = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.accessible, { deep: false }).filter((element) => element.props.onClick && !isHiddenFromAccessibility(element));
+  const controls = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.accessible, {
+    deep: false,
+  }).filter((element) => element.props.onClick && !isHiddenFromAccessibility(element));
 
   expect(controls.length).toBeGreaterThan(1);
   for (const control of controls) {

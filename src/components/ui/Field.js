@@ -7,7 +7,9 @@ import { FittedText, Text } from './Text';
 
 export function FieldLabel({ children }) {
   return (
-    <FittedText variant="label" tone="secondary" aria-hidden>{children}</FittedText>
+    <FittedText variant="label" tone="secondary" aria-hidden>
+      {children}
+    </FittedText>
   );
 }
 

@@ -39,7 +39,7 @@ export function TitleBar({ title, subtitle, exitKind = 'back', onExit, children 
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
+          <Text variant="caption" tone="secondary">
             {subtitle}
           </Text>
         )}

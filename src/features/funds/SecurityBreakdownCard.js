@@ -30,7 +30,7 @@ function BreakdownRow({ summary, color }) {
     <Touchable style={styles.row} onPress={() => openSecurity(security.id)}>
       <Row isSpread style={styles.wrapping}>
         <Row gap={4} style={styles.identity}>
-          <Text weight={600} numberOfLines={1} style={styles.name}>
+          <Text weight={600} style={styles.name}>
             {getSecurityTitle(security)}
           </Text>
           {security.name !== '' && (

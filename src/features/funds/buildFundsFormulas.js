@@ -8,8 +8,8 @@ import { createFormulaBuilders } from '../common/createFormulaBuilders';
  * security's part of the figure as `{ value, tone, detail }`.
  */
 export function buildFundsFormulas(totals, t, formatters) {
- const { formatMoney, formatSignedMoney, formatQty } = formatters;
-  const { buildTerm, buildMoneyTerm, describeFigure, describeReturn } = createFormulaBuilders(t, formatters);
+  const { formatMoney, formatSignedMoney, formatQty } = formatters;
+  const { buildMoneyTerm, describeFigure, describeReturn } = createFormulaBuilders(t, formatters);
 
   return {
     totalAssets: {
@@ -33,7 +33,7 @@ export function buildFundsFormulas(totals, t, formatters) {
     },
     overallReturn: {
       ...describeFigure('overallReturn'),
-...describeReturn(totals, { profitName: 'totalProfit', capitalName: 'totalInvested' }),
+      ...describeReturn(totals, { profitName: 'totalProfit', capitalName: 'totalInvested' }),
       describePart: ({ profitCents, returnDivisorCents, returnBasisPoints }) => ({
         value: formatSignedPercent(returnBasisPoints),
         tone: getProfitTone(returnBasisPoints),

@@ -27,7 +27,7 @@ export function PriceEntryCard({ control, position, index, isCapitalFocused, onF
   return (
     <Card>
       <Row isSpread>
-        <Text variant="subheading" numberOfLines={2} style={styles.title}>
+        <Text variant="subheading" style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" tone="secondary">

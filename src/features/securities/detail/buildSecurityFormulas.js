@@ -5,7 +5,7 @@ import { createFormulaBuilders } from '../../common/createFormulaBuilders';
 
 /** Returns the FormulaSheet content of each summary figure, by figure name. */
 export function buildSecurityFormulas(summary, t, formatters) {
- const { formatMoney, formatSignedMoney, formatQty } = formatters;
+  const { formatMoney, formatSignedMoney, formatQty } = formatters;
   const { buildTerm, buildMoneyTerm, describeFigure, describeReturn } = createFormulaBuilders(t, formatters);
   const sellFeeCents = summary.totalFeeCents - summary.buyFeeCents;
   const netBuyCents = summary.totalBuyCents + summary.buyFeeCents;
@@ -25,7 +25,7 @@ export function buildSecurityFormulas(summary, t, formatters) {
     },
     return: {
       ...describeFigure('return'),
-...describeReturn(summary, { profitName: 'cumulativeProfit', capitalName: 'capital' }),
+      ...describeReturn(summary, { profitName: 'cumulativeProfit', capitalName: 'capital' }),
     },
     holding: {
       ...describeFigure('holding'),

@@ -44,9 +44,7 @@ export function SecurityCard({ position }) {
     <View style={styles.content}>
       <Row>
         <View style={styles.identity}>
-          <Text variant="subheading" numberOfLines={2}>
-            {getSecurityTitle(security)}
-          </Text>
+          <Text variant="subheading">{getSecurityTitle(security)}</Text>
           <Text variant="caption" tone="secondary">
             {`${security.code} · ${t('counts.shares', { count: holdingQty, qty: formatQty(holdingQty) })}`}
           </Text>
