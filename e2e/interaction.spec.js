@@ -85,6 +85,19 @@ test('the Trades tab scrolls to the oldest of 300 trades', async ({ app, page })
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 }, hasTouch: false });
 
+  test('a mouse drag swipes a row without opening it', async ({ app, page }) => {
+    await page.goto('/?ledger=sample');
+    await app.getButton(/^科创50ETF/).hover();
+    const box = await app.getButton(/^科创50ETF/).boundingBox();
+
+    await page.mouse.down();
+    await page.mouse.move(box.x, box.y + box.height / 2, { steps: 12 });
+    await page.mouse.up();
+    await app.getButton('Archive 科创50ETF').click();
+
+    await expect(app.getButton('Archived 2')).toBeVisible();
+  });
+
   test('the controls load and reset the sample ledger', async ({ app, page }) => {
     await page.goto('/');
 
