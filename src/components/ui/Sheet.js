@@ -8,7 +8,7 @@ import { createThemedStyles, MOTION_DURATION_MS, RADII, SPACING } from '@/theme'
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const MIN_TOP_GAP = 48;
@@ -65,16 +65,7 @@ export function Sheet({ title, subtitle, isContentDraggable = true, onClose, chi
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
               <Row gap={12}>
-                <View style={styles.titles}>
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                  {Boolean(subtitle) && (
-                    <Text variant="caption" tone="secondary">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
+                <TitleBlock title={title} subtitle={subtitle} />
                 <CloseButton />
               </Row>
               {children}
@@ -98,5 +89,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryMuted,
   },
   content: { paddingTop: 4, paddingHorizontal: SPACING.gutter, gap: SPACING.cardGap },
-  titles: { flex: 1 },
 }));

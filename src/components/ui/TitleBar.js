@@ -6,6 +6,7 @@ import { SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 /** The title of a tab. `children` are its buttons. */
 export function TabTitleBar({ overline, title, children }) {
@@ -34,16 +35,7 @@ export function TitleBar({ title, subtitle, exitKind = 'back', onExit, children 
         label={t(`common.${exitKind}`)}
         onPress={onExit}
       />
-      <View style={styles.titles}>
-        <Text variant="heading" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} maxTitleLineCount={1} />
       {children}
     </Row>
   );

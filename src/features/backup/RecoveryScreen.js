@@ -13,10 +13,10 @@ import {
 } from '@/components/ui';
 import { countRecords } from '@/domain/position';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useServices } from '@/services/ServicesContext';
 import { useLedgerActions, useLedgerState, usePositions } from '@/store/hooks';
 
 import { useAsyncAction } from '../common/useAsyncAction';
+import { useConfirmDeletion } from '../common/useConfirmDeletion';
 import { ImportPreview } from './ImportPreview';
 import { useImportPicker } from './useImportPicker';
 import { useLedgerExport } from './useLedgerExport';
@@ -25,7 +25,7 @@ import { useLedgerExport } from './useLedgerExport';
 export function RecoveryScreen() {
   const { t } = useTranslation();
   const { formatRecordCounts } = useFormatters();
-  const { confirmAction } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const { loadLedger, replaceLedger } = useLedgerActions();
   const runWithProgress = useRunWithProgress();
   const errorCode = useLedgerState((state) => state.loadErrorCode);
@@ -37,13 +37,7 @@ export function RecoveryScreen() {
   const retryLoad = useAsyncAction(() => runWithProgress(t('recovery.loading'), loadLedger));
 
   const eraseLedger = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('recovery.eraseTitle'),
-      message: t('recovery.eraseMessage'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('recovery.eraseTitle'), t('recovery.eraseMessage'));
     if (isConfirmed) await replaceLedger([]);
   });
 

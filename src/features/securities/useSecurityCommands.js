@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '@/components/ui';
 import { getSecurityTitle } from '@/domain/position';
-import { useServices } from '@/services/ServicesContext';
 import { useLedgerActions } from '@/store/hooks';
 
 import { useAsyncAction } from '../common/useAsyncAction';
+import { useConfirmDeletion } from '../common/useConfirmDeletion';
 
 /** Returns the Archive or Restore handler and the Delete handler of `position`. `leaveScreen` runs with either. */
 export function useSecurityCommands({ security, trades }, leaveScreen) {
   const { t } = useTranslation();
-  const { confirmAction } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const actions = useLedgerActions();
   const showToast = useShowToast();
   const name = getSecurityTitle(security);
@@ -22,13 +22,7 @@ export function useSecurityCommands({ security, trades }, leaveScreen) {
   });
 
   const deleteSecurity = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('securities.deleteTitle', { name, count: trades.length }),
-      message: t('common.cannotBeUndone'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('securities.deleteTitle', { name, count: trades.length }));
     if (!isConfirmed) return;
     // Leaving first keeps the not-found state from showing during the exit animation.
     leaveScreen?.({ isDeleted: true });

@@ -12,6 +12,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useLedgerActions } from '@/store/hooks';
 import { SPACING } from '@/theme';
 
+import { DeleteButton } from '../../common/DeleteButton';
 import { FormScreen, FormScrollView } from '../../common/FormScreen';
 import { closeScreen, replaceWithSecurity, returnToSecurities } from '../../common/navigation';
 import { useDecimalMark } from '../../common/useDecimalMark';
@@ -47,14 +48,7 @@ function RemovalButtons({ position, finishForm }) {
         isStretched
         onPress={toggleArchived}
       />
-      <Button
-        variant="outlined"
-        tone="error"
-        icon="trash-outline"
-        label={t('common.delete')}
-        isStretched
-        onPress={deleteSecurity}
-      />
+      <DeleteButton onPress={deleteSecurity} />
     </Row>
   );
 }

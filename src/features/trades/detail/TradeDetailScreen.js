@@ -22,6 +22,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { formatPrice, MISSING_VALUE } from '@/lib/numberFormat';
 import { selectSummary } from '@/store/selectors';
 
+import { DeleteButton } from '../../common/DeleteButton';
 import { closeScreen, openTradeEditor } from '../../common/navigation';
 import { NotFoundScreen } from '../../common/NotFoundScreen';
 import { formatSecurityIdentity } from '../formatSecurityIdentity';
@@ -74,14 +75,7 @@ export function TradeDetailScreen() {
         <TradePairs position={position} trade={trade} />
       </ScrollColumn>
       <ActionBar>
-        <Button
-          variant="outlined"
-          tone="error"
-          icon="trash-outline"
-          label={t('common.delete')}
-          isStretched
-          onPress={deleteTrade}
-        />
+        <DeleteButton onPress={deleteTrade} />
         <Button label={t('common.edit')} isStretched onPress={() => openTradeEditor(trade)} />
       </ActionBar>
     </Screen>

@@ -11,12 +11,14 @@ import { useLedgerActions } from '@/store/hooks';
 
 import { closeScreen } from '../../common/navigation';
 import { useAsyncAction } from '../../common/useAsyncAction';
+import { useConfirmDeletion } from '../../common/useConfirmDeletion';
 
 /** Returns a handler that deletes `trade` after confirmation, or explains why it cannot be deleted. */
 export function useTradeDeletion(position, trade) {
   const { t } = useTranslation();
   const { formatError, formatQty } = useFormatters();
   const { confirmAction } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const { deleteTrade } = useLedgerActions();
   const showToast = useShowToast();
 
@@ -30,16 +32,12 @@ export function useTradeDeletion(position, trade) {
       });
       return;
     }
-    const isConfirmed = await confirmAction({
-      title: t(`trade.deleteTitle.${trade.side}`, {
+    const isConfirmed = await confirmDeletion(
+      t(`trade.deleteTitle.${trade.side}`, {
         qty: formatQty(trade.qty),
         price: formatPrice(toMilli(trade.price)),
       }),
-      message: t('common.cannotBeUndone'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
+    );
     if (!isConfirmed) return;
     // Leaving first keeps the not-found state from showing during the exit animation.
     closeScreen();
