@@ -63,6 +63,12 @@ describe('the last price', () => {
     expect(screen.queryByRole('button', { selected: true })).toBeNull();
   });
 
+  test('asks iOS for a Done button above the number pad', async () => {
+    await renderDetail();
+
+    expect(screen.getByLabelText('Last price')).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
+  });
+
   test('highlights the nearest level', async () => {
     await renderDetail();
 

@@ -76,6 +76,8 @@ export function LastPriceField({ summary }) {
         label={t('fields.lastPrice')}
         isLabelHidden
         inputMode="decimal"
+        // The iOS number pad has no Done key; this label makes React Native add a toolbar with one.
+        inputAccessoryViewButtonLabel={t('common.done')}
         selectTextOnFocus
         value={draftText ?? formatPriceInput(summary.valuationPriceMilli)}
         errorMessage={formatFieldError('lastPrice', errorCode)}
