@@ -22,7 +22,7 @@ function getEntryPrefix({ security, generationId }) {
 
 /**
  * Creates the repository over `storage`, which has AsyncStorage's interface. Each change commits with one `setItem`
- * and rejects if that fails. The caller must call `load` first and run changes one at a time.
+ * and rejects if that fails. The caller must call `loadEntries` first and run changes one at a time.
  */
 export function createRepository(storage) {
   /** What is committed, as `{ security, generationId, chunks }` in list order. */
@@ -31,7 +31,7 @@ export function createRepository(storage) {
   /** A rejected `setItem` may still have been applied, so its previous value is rewritten before the next commit. */
   let pendingRollback = null;
 
-  async function commit(key, value, previousValue) {
+  async function commitValue(key, value, previousValue) {
     if (pendingRollback && pendingRollback.key !== key) {
       await storage.setItem(pendingRollback.key, encodeValue(pendingRollback.value));
     }
@@ -41,7 +41,7 @@ export function createRepository(storage) {
   }
 
   async function commitChunk(entry, chunkIndex, chunk) {
-    await commit(getEntryPrefix(entry) + chunkIndex, chunk, entry.chunks[chunkIndex] ?? []);
+    await commitValue(getEntryPrefix(entry) + chunkIndex, chunk, entry.chunks[chunkIndex] ?? []);
     entry.chunks[chunkIndex] = chunk;
   }
 
@@ -80,7 +80,7 @@ export function createRepository(storage) {
   }
 
   return {
-    async load() {
+    async loadEntries() {
       const result = await readStorage(storage);
       entries = result.entries;
       hasLedgerKeys = result.hasLedgerKeys;
@@ -102,7 +102,7 @@ export function createRepository(storage) {
         const trades = newTradesBySecurityId.get(security.id);
         nextEntries.push(trades ? await writeGeneration(security, trades) : { ...findEntry(security.id), security });
       }
-      await commit(SECURITIES_KEY, buildSecuritiesValue(nextEntries), buildSecuritiesValue(entries));
+      await commitValue(SECURITIES_KEY, buildSecuritiesValue(nextEntries), buildSecuritiesValue(entries));
       entries = nextEntries;
       hasLedgerKeys = true;
       await removeUnreferencedChunks();

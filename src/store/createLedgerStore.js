@@ -43,7 +43,7 @@ export function createLedgerStore(storage) {
 
     async function loadLedger() {
       try {
-        const { errorCode, settings, entries, orphanTrades } = await repository.load();
+        const { errorCode, settings, entries, orphanTrades } = await repository.loadEntries();
         const positions = entries.map(({ security, chunks }) => createPosition(security, [].concat(...chunks)));
 
         const loadErrorCode = errorCode ?? (positions.every(isPositionConsistent) ? null : 'unreadableData');

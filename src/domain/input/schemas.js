@@ -1,5 +1,5 @@
 // The field parsers as zod schemas for forms. Each issue's message is an error code.
-// The CSV reader calls the parsers directly, because a schema doubles the time per row on Hermes.
+// The CSV reader calls the parsers directly, because a schema doubles the validation time on Hermes.
 
 import { z } from 'zod';
 

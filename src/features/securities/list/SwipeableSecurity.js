@@ -38,15 +38,15 @@ export const SwipeableSecurity = memo(function SwipeableSecurity({ position }) {
       label: t('common.archive'),
       icon: 'archive-outline',
       tone: 'secondary',
-      run: toggleArchived,
+      onSelect: toggleArchived,
     },
-    { name: 'delete', label: t('common.delete'), icon: 'trash-outline', tone: 'error', run: deleteSecurity },
+    { name: 'delete', label: t('common.delete'), icon: 'trash-outline', tone: 'error', onSelect: deleteSecurity },
   ].filter(Boolean);
 
   function renderActions(_progress, _translation, swipeable) {
     function runAction(action) {
       swipeable.close();
-      action.run();
+      action.onSelect();
     }
     return (
       <View style={styles.actions}>
@@ -73,7 +73,7 @@ export const SwipeableSecurity = memo(function SwipeableSecurity({ position }) {
         <Touchable
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+            actions.find(({ name }) => name === nativeEvent.actionName)?.onSelect()
           }
           onPress={() => openSecurity(security.id)}
         >
